@@ -1,0 +1,3 @@
+export * from './bracket.js';
+export * from './plotLine.js';
+export * from './scoreSizes.js';

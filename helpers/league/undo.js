@@ -1,0 +1,96 @@
+import { removeById } from '../common/index.js';
+import { isWalkover, playerIdsOf, sideOf } from '../scoring/index.js';
+import {
+	matchesDependingOn,
+	queueChangesSince,
+	rewindQueue,
+	roundNameOf,
+} from '../tournaments/index.js';
+import { describePairing } from './describeMatch.js';
+import { withHistory } from './league.js';
+import { findFinishedMatch, findMatch, findTournament, namesIn } from './lookups.js';
+import { IN_PROGRESS, isUntouched, withLiveMatch } from './matches.js';
+import { Refusal, refuseIf } from './Refusal.js';
+import { withTournament } from './tournaments.js';
+
+/** A refusal that the same change with `confirmed: true` gets past. */
+export class NeedsConfirmation extends Refusal {}
+
+const POINTS_AFTER_UNDO = {
+	scored: (points) => points.slice(0, -1),
+	entered: () => [],
+	walkover: (points) => points,
+};
+
+function checkUndo(league, tournament, match, { begun, confirmed }) {
+	if (tournament.format === 'knockout' && begun) {
+		const name = `${describePairing(begun, namesIn(league))} (${roundNameOf(tournament, begun.fixtureId)})`;
+		throw new Refusal(
+			begun.winner
+				? `${name} already has a result. Take that match back first.`
+				: `${name} has already started. Abandon that match first.`,
+		);
+	}
+	if (!confirmed && (begun || queueChangesSince(tournament, match).length > 0)) {
+		throw new NeedsConfirmation(
+			'The king, the queue and the reign go back to how they stood at this match. Matches played since are kept as casual matches.',
+		);
+	}
+}
+
+/** Reopens the match's tournament and takes out of it whatever followed from the result. */
+function rewindTournament(league, match, confirmed) {
+	const tournament = findTournament(league, match.tournamentId);
+	const later = matchesDependingOn(tournament, league.live, match);
+	checkUndo(league, tournament, match, {
+		begun: later.find((next) => !isUntouched(next)),
+		confirmed,
+	});
+
+	const reopened = withTournament(league, { ...rewindQueue(tournament, match), status: 'active' });
+	if (later.length === 0) return reopened;
+
+	const leaving = new Set(later);
+	const keepPlayedAsCasual = (matches) =>
+		matches
+			.filter((each) => !(leaving.has(each) && (isUntouched(each) || isWalkover(each))))
+			.map((each) => (leaving.has(each) ? { ...each, tournamentId: null, fixtureId: null } : each));
+	return {
+		...reopened,
+		live: keepPlayedAsCasual(league.live),
+		history: keepPlayedAsCasual(league.history),
+	};
+}
+
+/**
+ * Takes back the last point, which reopens a finished match. An entered result or a walkover is
+ * taken back whole, and leaves no match behind unless points had been played.
+ */
+export function undo(league, { matchId, confirmed = false }) {
+	const match = findMatch(league, matchId);
+	if (!match || isUntouched(match)) return league;
+
+	const points = POINTS_AFTER_UNDO[match.kind](match.points);
+	if (match.status === 'in_progress') return withLiveMatch(league, { ...match, points });
+
+	const rewound = match.tournamentId ? rewindTournament(league, match, confirmed) : league;
+	const reopened = points.length > 0 ? [{ ...match, ...IN_PROGRESS, kind: 'scored', points }] : [];
+	return withHistory(
+		{ ...rewound, live: [...rewound.live, ...reopened] },
+		removeById(rewound.history, matchId),
+	);
+}
+
+export function canDeleteMatch({ history }, match) {
+	const latestOf = (playerId) => history.findLast((each) => sideOf(each, playerId));
+	return !match.tournamentId && playerIdsOf(match).every((id) => latestOf(id)?.id === match.id);
+}
+
+export function deleteMatch(league, { matchId }) {
+	const match = findFinishedMatch(league, matchId);
+	refuseIf(
+		!match || !canDeleteMatch(league, match),
+		'Only a casual match that is the latest of both players can be deleted.',
+	);
+	return withHistory(league, removeById(league.history, matchId));
+}

@@ -1,0 +1,3 @@
+export * from './elo.js';
+export * from './form.js';
+export * from './records.js';

@@ -1,0 +1,3 @@
+export * from './createDeviceStorage.js';
+export { FORMAT_VERSION, NewerFormat } from './head.js';
+export * from './openLeague.js';

@@ -1,0 +1,63 @@
+import { isState } from './messages.js';
+
+// A restarted watch can't know which of its commands are still on their way, so it leaves a wide,
+// random gap after the last one that the phone has seen.
+const MAX_GAP = 2 ** 30;
+
+/**
+ * The watch's side of the link. Its view is `{ status, snapshot, refused }`, where the status is
+ * 'unreachable', 'waiting' for a fresh snapshot, or 'ready'.
+ */
+export function createPhoneLink(transport, random = Math.random) {
+	let view = { status: 'unreachable', snapshot: null, refused: false };
+	let matchId = null;
+	let stateSeq = 0;
+	let commandSeq = -1;
+
+	const send = (type, seq, side = null) =>
+		transport.send({ type, matchId, side, snapshot: null, seq });
+
+	// The answer outranks `stateSeq`, even from a phone that restarted with its clock set back.
+	const requestState = () => send('state', stateSeq);
+
+	function command(type, side) {
+		if (view.status !== 'ready' || !view.snapshot) return;
+		commandSeq += 1;
+		send(type, commandSeq, side);
+	}
+
+	/** Listens to the phone until the function that it gives is called. */
+	function connect(onChange) {
+		function show(changes) {
+			view = { ...view, ...changes };
+			onChange();
+		}
+
+		function receive(message) {
+			if (!isState(message) || view.status === 'unreachable') return;
+			if (message.seq < stateSeq) return requestState();
+
+			const { snapshot, lastCommand = 0, refused = false } = message;
+			if (commandSeq < lastCommand) commandSeq = lastCommand + Math.floor(random() * MAX_GAP);
+			matchId = message.matchId;
+			stateSeq = message.seq;
+			show({ status: 'ready', snapshot, refused });
+		}
+
+		const subscriptions = [
+			transport.onMessage(receive),
+			transport.onReachability((isReachable) => {
+				show({ status: isReachable ? 'waiting' : 'unreachable' });
+				if (isReachable) requestState();
+			}),
+		];
+		return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+	}
+
+	return {
+		connect,
+		getView: () => view,
+		point: (side) => command('point', side),
+		undo: () => command('undo'),
+	};
+}

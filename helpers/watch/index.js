@@ -1,0 +1,3 @@
+export * from './createPhoneLink.js';
+export * from './initials.js';
+export * from './serveWatch.js';
