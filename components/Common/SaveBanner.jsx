@@ -1,0 +1,39 @@
+import { useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from 'react-native-paper';
+import useServices from '../../hooks/useServices.js';
+import { colors, radius } from '../../theme/index.js';
+import Text from './Text.jsx';
+
+/** A `floating` banner lies over the foot of its parent, moves nothing, and lets taps through. */
+export default function SaveBanner({ floating }) {
+	const { store } = useServices();
+	const hasFailed = useSyncExternalStore(store.subscribe, store.hasSaveFailed);
+	if (!hasFailed) return null;
+
+	return (
+		<Banner
+			visible
+			elevation={0}
+			style={[styles.banner, floating && styles.floating]}
+			contentStyle={styles.content}
+		>
+			<Text variant="strong" tone="onBall" maxFontSizeMultiplier={1.3}>
+				{"Couldn't save — free up space"}
+			</Text>
+		</Banner>
+	);
+}
+
+const styles = StyleSheet.create({
+	banner: { backgroundColor: colors.loss, pointerEvents: 'none' },
+	floating: {
+		position: 'absolute',
+		bottom: 0,
+		alignSelf: 'center',
+		width: 250,
+		borderRadius: radius.button,
+	},
+	// Paper leaves room for buttons that this banner doesn't have.
+	content: { marginTop: -14, marginBottom: -6 },
+});

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export const DialogContext = createContext(null);
