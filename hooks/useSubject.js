@@ -1,22 +1,18 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import useLeague from './useLeague.js';
-import useServices from './useServices.js';
 
 /** What a screen is about: `find(league, id)`. Once that is gone, the screen leaves. */
 export default function useSubject(find, id) {
 	const navigation = useNavigation();
-	const { store } = useServices();
+	const subject = useLeague((league) => find(league, id));
+	const isGone = !subject;
 
 	useFocusEffect(
 		useCallback(() => {
-			function leaveIfGone() {
-				if (navigation.isFocused() && !find(store.getLeague(), id)) navigation.goBack();
-			}
-			leaveIfGone();
-			return store.subscribe(leaveIfGone);
-		}, [navigation, store, find, id]),
+			if (isGone) navigation.goBack();
+		}, [isGone, navigation]),
 	);
 
-	return useLeague((league) => find(league, id));
+	return subject;
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Common/Icon.jsx';
 import HistoryScreen from '../components/History/HistoryScreen.jsx';
 import HomeScreen from '../components/Home/HomeScreen.jsx';
@@ -19,12 +20,20 @@ const TABS = [
 	{ name: 'Settings', icon: 'settings-outline', root: SettingsScreen },
 ];
 
+const BAR_HEIGHT = 54;
+
 export default function Tabs() {
+	const { bottom } = useSafeAreaInsets();
+
 	return (
 		<Navigator
 			screenOptions={{
 				headerShown: false,
 				tabBarInactiveTintColor: colors.quiet,
+				// Beside their icons, labels would make the tabs too low for a thumb.
+				tabBarLabelPosition: 'below-icon',
+				tabBarStyle: { height: BAR_HEIGHT + bottom },
+				tabBarAllowFontScaling: false,
 				tabBarItemStyle: styles.tab,
 				tabBarLabelStyle: styles.label,
 			}}

@@ -26,7 +26,7 @@ export default function Option({
 			style={[styles.option, isChosen && styles.chosen, style]}
 			{...props}
 		>
-			<View style={styles.content}>
+			<View style={[styles.content, note !== undefined && styles.noteMayWrap]}>
 				{icon && <Icon name={icon} size={16} />}
 				<Text
 					variant={isChosen ? 'strong' : 'control'}
@@ -37,7 +37,7 @@ export default function Option({
 				>
 					{label}
 				</Text>
-				{note !== undefined && <Caption style={styles.note}>{note}</Caption>}
+				{note !== undefined && <Caption>{note}</Caption>}
 			</View>
 		</TouchableRipple>
 	);
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
 		borderColor: colors.ball,
 		backgroundColor: colors.ballTint,
 	},
-	note: { flexShrink: 0 },
-	content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+
+	content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', columnGap: 6 },
+	noteMayWrap: { flexWrap: 'wrap' },
 });

@@ -1,5 +1,5 @@
+import { StyleSheet } from 'react-native';
 import useDialog from '../../hooks/useDialog.js';
-import { layout } from '../../theme/index.js';
 import Option from '../Common/Option.jsx';
 import PickDialog from '../Common/PickDialog.jsx';
 
@@ -16,7 +16,8 @@ export default function Filter({ noun, current, getItems, onPick }) {
 			label={name}
 			aria-label={`${title}: ${name}`}
 			isChosen={Boolean(current)}
-			style={layout.fill}
+			lines={1}
+			style={styles.filter}
 			onPress={() =>
 				dialog.open(
 					<PickDialog title={title} items={[all, ...getItems()]} currentId={id} onPick={onPick} />,
@@ -25,3 +26,7 @@ export default function Filter({ noun, current, getItems, onPick }) {
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	filter: { flexGrow: 1, flexShrink: 1, minWidth: '41%' },
+});

@@ -1,12 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-	canDeleteMatch,
-	deleteMatch,
-	findLiveMatch,
-	openBoard,
-} from '../../helpers/league/index.js';
+import { canDeleteMatch, deleteMatch, findLiveMatch } from '../../helpers/league/index.js';
 import useApply from '../../hooks/useApply.js';
 import useDialog from '../../hooks/useDialog.js';
+import useGoTo from '../../hooks/useGoTo.js';
 import useLeague from '../../hooks/useLeague.js';
 import useUndo from '../../hooks/useUndo.js';
 import OverflowMenu from '../Common/OverflowMenu.jsx';
@@ -18,17 +13,15 @@ const UNDO_TITLES = {
 };
 
 export default function MatchMenu({ match }) {
-	const navigation = useNavigation();
+	const goTo = useGoTo();
 	const apply = useApply();
 	const dialog = useDialog();
 	const undo = useUndo();
 	const canDelete = useLeague((league) => canDeleteMatch(league, match));
 	const matchId = match.id;
 
-	// By now this screen has left, as its match is no longer a finished one.
 	function resume(league) {
-		if (findLiveMatch(league, matchId) && apply(openBoard, { matchId }))
-			navigation.navigate('Scoreboard');
+		if (findLiveMatch(league, matchId)) goTo.board({ matchId });
 	}
 
 	const askToDelete = () =>

@@ -64,7 +64,7 @@ export default function Board({ match }) {
 }
 
 const styles = StyleSheet.create({
-	floatingCues: { position: 'absolute', top: 14, left: 0, right: 0, pointerEvents: 'none' },
+	floatingCues: { position: 'absolute', top: 14, left: 8, right: 8, pointerEvents: 'none' },
 
 	buttons: { paddingHorizontal: space.page, paddingTop: space.gap, paddingBottom: space.page },
 	wallButtons: { paddingTop: 6, paddingBottom: space.gap },

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { NAME_MARGIN } from '../../helpers/drawing/index.js';
 import { scorePoint } from '../../helpers/league/index.js';
 import useServices from '../../hooks/useServices.js';
 import { colors } from '../../theme/index.js';
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
 	pressed: { backgroundColor: colors.pressed },
 	// A finger that landed on the serve dot would lose its tap when the dot moves on.
 	content: { alignItems: 'center', pointerEvents: 'none' },
-	name: { alignSelf: 'stretch', justifyContent: 'flex-end', paddingHorizontal: 8 },
+	name: { alignSelf: 'stretch', justifyContent: 'flex-end', paddingHorizontal: NAME_MARGIN },
 	digits: { includeFontPadding: false },
 	dot: { aspectRatio: 1, backgroundColor: colors.ball },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { BRACKET_CELL, BRACKET_GUTTER, bracketPlace } from '../../helpers/drawing/index.js';
-import { describePairing, namesIn, tellResult } from '../../helpers/league/index.js';
+import { namesIn } from '../../helpers/league/index.js';
 import { SIDES } from '../../helpers/scoring/index.js';
 import useGoTo from '../../hooks/useGoTo.js';
 import useLeague from '../../hooks/useLeague.js';
@@ -12,11 +12,6 @@ import EnterResultButton from './EnterResultButton.jsx';
 
 const LINE = 2;
 const HALF_GUTTER = BRACKET_GUTTER / 2;
-
-function labelOf(fixture, nameOf) {
-	if (fixture.winnerId) return tellResult(fixture.match, nameOf);
-	return `${describePairing(fixture, nameOf)}${fixture.match ? ', in progress' : ''}`;
-}
 
 /** A fixture's cell, and the lines that come in from the two before it. */
 function BracketFixture({ fixture, tournament }) {
@@ -67,7 +62,7 @@ function BracketFixture({ fixture, tournament }) {
 				{fixture.isPending || fixture.winnerId ? (
 					<TouchableRipple
 						role="button"
-						aria-label={labelOf(fixture, nameOf)}
+
 						onPress={() => goTo.fixture(fixture)}
 						style={styles.button}
 					>

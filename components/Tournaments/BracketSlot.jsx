@@ -15,14 +15,15 @@ function setsWonBy(match, side) {
 export default function BracketSlot({ side, fixture, seeds, nameOf }) {
 	const { match, winnerId, isBye } = fixture;
 	const playerId = playerIdOn(fixture, side);
+	const seed = playerId ? seeds.indexOf(playerId) + 1 : undefined;
 	const advances = Boolean(playerId) && (isBye || winnerId === playerId);
 	const isOut = !playerId || (Boolean(winnerId) && !advances);
 	const variant = advances ? 'strong' : 'body';
 
 	return (
 		<View style={styles.slot}>
-			<Caption {...FITTED} centered style={styles.seed}>
-				{playerId && seeds.indexOf(playerId) + 1}
+			<Caption {...FITTED} centered aria-label={seed && `Seed ${seed}`} style={styles.seed}>
+				{seed}
 			</Caption>
 			<Text {...FITTED} variant={variant} tone={isOut ? 'quiet' : 'text'} style={layout.fill}>
 				{nameOf(playerId) ?? (isBye ? 'Bye' : 'To be decided')}

@@ -94,6 +94,7 @@ export function rankPlayers(playerIds, results, tieBreak = 'standard') {
 	const overall = tabulate(playerIds, results, system);
 	const aboveOn = new Map();
 
+	/** Tied players in order, as groups that stay level. */
 	function settle(tied, candidates, steps) {
 		if (tied.length === 1) return [tied];
 		const mutual = tabulate(tied, candidates, system);
@@ -102,11 +103,13 @@ export function rankPlayers(playerIds, results, tieBreak = 'standard') {
 			const groups = splitBy(tied, (playerId) => step.measure(rows.get(playerId)));
 			if (groups.length === 1) continue;
 
-			for (const group of groups.slice(0, -1))
-				aboveOn.set(group.at(-1), describeStep(step, tied.length));
 			// A smaller group has other mutual matches, so those steps start again.
 			const nextSteps = step.mutual ? steps : steps.slice(index + 1);
-			return groups.flatMap((group) => settle(group, mutual.results, nextSteps));
+			const settled = groups.map((group) => settle(group, mutual.results, nextSteps));
+			for (const levels of settled.slice(0, -1)) {
+				aboveOn.set(levels.flat().at(-1), describeStep(step, tied.length));
+			}
+			return settled.flat();
 		}
 		return [tied];
 	}

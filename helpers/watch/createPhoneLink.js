@@ -1,14 +1,10 @@
-import { isState } from './messages.js';
-
-// A restarted watch can't know which of its commands are still on their way, so it leaves a wide,
-// random gap after the last one that the phone has seen.
-const MAX_GAP = 2 ** 30;
+import { isState, leapPast } from './messages.js';
 
 /**
  * The watch's side of the link. Its view is `{ status, snapshot, refused }`, where the status is
  * 'unreachable', 'waiting' for a fresh snapshot, or 'ready'.
  */
-export function createPhoneLink(transport, random = Math.random) {
+export function createPhoneLink(transport) {
 	let view = { status: 'unreachable', snapshot: null, refused: false };
 	let matchId = null;
 	let stateSeq = 0;
@@ -38,10 +34,13 @@ export function createPhoneLink(transport, random = Math.random) {
 			if (message.seq < stateSeq) return requestState();
 
 			const { snapshot, lastCommand = 0, refused = false } = message;
-			if (commandSeq < lastCommand) commandSeq = lastCommand + Math.floor(random() * MAX_GAP);
+			if (commandSeq < lastCommand) commandSeq = leapPast(lastCommand);
+			// After a gap, this may be a straggler from before the phone restarted.
+			const isInDoubt = message.seq > stateSeq + 1;
 			matchId = message.matchId;
 			stateSeq = message.seq;
 			show({ status: 'ready', snapshot, refused });
+			if (isInDoubt) requestState();
 		}
 
 		const subscriptions = [

@@ -1,3 +1,11 @@
+const MAX_LEAP = 2 ** 30;
+
+/**
+ * A side that has restarted can't know which of its earlier messages are still on their way, so it
+ * leaves a wide, random gap after the last seq that the other side has seen.
+ */
+export const leapPast = (seq) => seq + Math.floor(Math.random() * MAX_LEAP);
+
 // What each side accepts. Anything else that arrives is dropped.
 
 const isCount = (value) => Number.isSafeInteger(value) && value >= 0;

@@ -1,6 +1,6 @@
 import { findBoardMatch, namesIn, scorePoint, undo } from '../league/index.js';
 import { playerIdsOf, replayMatch } from '../scoring/index.js';
-import { isCommand, isStateRequest } from './messages.js';
+import { isCommand, isStateRequest, leapPast } from './messages.js';
 import { hasSeen, lastSeen, withSeen } from './seenCommands.js';
 
 const CHANGES = { point: scorePoint, undo };
@@ -71,7 +71,7 @@ export function serveWatch(store, transport) {
 		if (isCommand(message)) {
 			handleCommand(message);
 		} else if (isStateRequest(message)) {
-			stateSeq = Math.max(stateSeq, message.seq);
+			if (message.seq > stateSeq) stateSeq = leapPast(message.seq);
 			push();
 		}
 	}

@@ -1,0 +1,7 @@
+beforeEach(() => {
+	jest.spyOn(console, 'error').mockClear();
+});
+
+afterEach(() => {
+	expect(console.error).not.toHaveBeenCalled();
+});
