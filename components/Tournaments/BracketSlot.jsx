@@ -21,7 +21,7 @@ export default function BracketSlot({ side, fixture, seeds, nameOf }) {
 	const variant = advances ? 'strong' : 'body';
 
 	return (
-		<View style={styles.slot}>
+		<View style={[styles.slot, !fixture.isPending && styles.toTheEdge]}>
 			<Caption {...FITTED} centered aria-label={seed && `Seed ${seed}`} style={styles.seed}>
 				{seed}
 			</Caption>
@@ -29,12 +29,7 @@ export default function BracketSlot({ side, fixture, seeds, nameOf }) {
 				{nameOf(playerId) ?? (isBye ? 'Bye' : 'To be decided')}
 			</Text>
 			{match && (
-				<Text
-					{...FITTED}
-					variant={variant}
-					tone={advances ? 'ball' : 'quiet'}
-					style={winnerId && styles.sets}
-				>
+				<Text {...FITTED} variant={variant} tone={advances ? 'ball' : 'quiet'}>
 					{setsWonBy(match, side)}
 				</Text>
 			)}
@@ -45,5 +40,5 @@ export default function BracketSlot({ side, fixture, seeds, nameOf }) {
 const styles = StyleSheet.create({
 	slot: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 	seed: { minWidth: 16 },
-	sets: { marginRight: 10 },
+	toTheEdge: { paddingRight: 10 },
 });

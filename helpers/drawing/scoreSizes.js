@@ -21,13 +21,13 @@ function widthOf(text) {
 	);
 }
 
-/** The largest type in which both names show whole, and unbroken unless that would be tiny. */
-function nameSizeFor(names, width, lines) {
+/** The largest type in which both names show whole. A word is broken only to stay above half size. */
+function nameSizeFor(names, width, lines, fullSize) {
 	const widest = (texts) => Math.max(...texts.map(widthOf));
 	const unbroken = width / widest(names.flatMap((name) => name.split(/[ -]/)));
 	// Wrapping leaves part of each line but the last empty.
 	const whole = (width * (1 + 0.7 * (lines - 1))) / widest(names);
-	return Math.floor(Math.min(whole, Math.max(unbroken, 13)));
+	return Math.floor(Math.min(fullSize, whole, Math.max(unbroken, fullSize / 2)));
 }
 
 /** The scoreboard's type sizes that follow from the whole screen's. */
@@ -48,7 +48,7 @@ export function zoneSizes({ width, height }, board, { names, nameLines, score })
 	return {
 		nameLines,
 		nameRoom,
-		nameSize: Math.min(board.name, nameSizeFor(names, width - 2 * NAME_MARGIN, nameLines)),
+		nameSize: nameSizeFor(names, width - 2 * NAME_MARGIN, nameLines, board.name),
 		dotRoom,
 		dotSize: board.dot,
 		digitSize: Math.max(

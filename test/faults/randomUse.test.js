@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { playerIdsOf } from '../../helpers/scoring/index.js';
 import { createDeviceStorage, openLeague } from '../../helpers/storage/index.js';
 import { fixturesOf } from '../../helpers/tournaments/index.js';

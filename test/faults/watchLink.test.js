@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findBoardMatch, scorePoint, undo } from '../../helpers/league/index.js';
 import { replayMatch } from '../../helpers/scoring/index.js';
 import { createDeviceStorage, openLeague } from '../../helpers/storage/index.js';

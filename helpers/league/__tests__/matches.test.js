@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createClub } from '../../../test/leagues/createClub.js';
 import { ratingDeltas, ratingGain } from '../../ratings/index.js';
 import { replayMatch, RULE_SETS } from '../../scoring/index.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_RULES, pointsForSets, readSetScores, replayMatch, RULE_SETS } from '../index.js';
 
 const read = (text, rules) => readSetScores(text, { ...DEFAULT_RULES, ...rules });
