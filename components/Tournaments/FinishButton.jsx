@@ -1,6 +1,6 @@
-import { finishTournament, liveMatchesOf } from '../../helpers/league/index.js';
+import { finishTournament } from '../../helpers/league/index.js';
 import { formatCount } from '../../helpers/text/index.js';
-import { matchesLeft } from '../../helpers/tournaments/index.js';
+import { liveMatchesIn, matchesLeft } from '../../helpers/tournaments/index.js';
 import useApply from '../../hooks/useApply.js';
 import useDialog from '../../hooks/useDialog.js';
 import useLeague from '../../hooks/useLeague.js';
@@ -15,7 +15,7 @@ const EARLY_OUTCOMES = {
 export default function FinishButton({ tournament }) {
 	const apply = useApply();
 	const dialog = useDialog();
-	const liveCount = useLeague((league) => liveMatchesOf(league, tournament.id).length);
+	const liveCount = useLeague((league) => liveMatchesIn(tournament, league.live).length);
 	const left = matchesLeft(tournament);
 
 	const finish = () => apply(finishTournament, { tournamentId: tournament.id });

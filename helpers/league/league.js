@@ -30,13 +30,9 @@ export function withHistory(league, history) {
 		...league,
 		history,
 		players: countHistory(league.players, history),
-		tournaments: league.tournaments.map((tournament) => {
-			const results = resultsOf.get(tournament.id) ?? [];
-			const isSame =
-				results.length === tournament.results?.length &&
-				results.every((match, index) => match === tournament.results[index]);
-			return isSame ? tournament : withResults(tournament, results);
-		}),
+		tournaments: league.tournaments.map((tournament) =>
+			withResults(tournament, resultsOf.get(tournament.id) ?? []),
+		),
 	};
 }
 

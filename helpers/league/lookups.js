@@ -1,5 +1,4 @@
 import { memoize } from '../common/index.js';
-import { sideOf } from '../scoring/index.js';
 
 const indexById = memoize((list) => new Map(list.map((item) => [item.id, item])));
 
@@ -8,10 +7,10 @@ const nameLookup = memoize((players) => (playerId) => indexById(players).get(pla
 /** Gives `nameOf(playerId)`: the same function for as long as the players don't change. */
 export const namesIn = (league) => nameLookup(league.players);
 
-export const findPlayer = (league, playerId) => indexById(league.players).get(playerId);
+export const findPlayer = (league, playerId) => league.players.find(({ id }) => id === playerId);
 
 export const findTournament = (league, tournamentId) =>
-	indexById(league.tournaments).get(tournamentId);
+	league.tournaments.findLast(({ id }) => id === tournamentId);
 
 export const findLiveMatch = (league, matchId) => league.live.find(({ id }) => id === matchId);
 
@@ -26,11 +25,13 @@ export const findBoardMatch = (league) =>
 	league.board.matchId ? findMatch(league, league.board.matchId) : undefined;
 
 export const matchesOfPlayer = (matches, playerId) =>
-	matches.filter((match) => sideOf(match, playerId));
+	matches.filter((match) => match.playerAId === playerId || match.playerBId === playerId);
 
 /** Those of the players who are still there and not archived. */
 export const findActivePlayers = (league, playerIds) =>
-	playerIds.map((id) => findPlayer(league, id)).filter((player) => player && !player.archived);
+	playerIds
+		.map((id) => indexById(league.players).get(id))
+		.filter((player) => player && !player.archived);
 
 export function filterHistory(history, { player, tournament }) {
 	const matches = tournament?.results ?? history;

@@ -5,24 +5,52 @@ import { findLiveMatch, findTournament } from './lookups.js';
 import { refuseUnlessActive } from './players.js';
 import { refuseIf } from './Refusal.js';
 
+/** The fields of a match that has no result yet. */
+export const IN_PROGRESS = {
+	status: 'in_progress',
+	// How the result comes about: 'scored', 'entered' or 'walkover'.
+	kind: 'scored',
+	winner: null,
+	ratingDeltaA: null,
+	ratingDeltaB: null,
+	endedAt: null,
+};
+
+const BLANK_MATCH = {
+	id: null,
+	playerAId: null,
+	playerBId: null,
+	rules: null,
+	tournamentId: null,
+	fixtureId: null,
+	firstServer: null,
+	sidesSwapped: false,
+	points: [],
+	startedAt: null,
+	...IN_PROGRESS,
+};
+
 function liveMatch(league, matchId) {
 	const match = findLiveMatch(league, matchId);
 	refuseIf(!match, 'This match is no longer in progress.');
 	return match;
 }
 
-function addMatch(league, pairing, { firstServer, toss, now }) {
+function addMatch(
+	league,
+	{ playerAId, playerBId, rules, tournamentId = null, fixtureId = null },
+	{ firstServer, toss, now },
+) {
 	const match = {
+		...BLANK_MATCH,
 		id: String(league.nextId),
-		tournamentId: null,
-		fixtureId: null,
-		...pairing,
-		kind: 'scored',
+		playerAId,
+		playerBId,
+		rules,
+		tournamentId,
+		fixtureId,
 		firstServer: firstServer ?? toss,
-		sidesSwapped: false,
-		points: [],
 		startedAt: now,
-		...IN_PROGRESS,
 	};
 	return [{ ...league, live: [...league.live, match], nextId: league.nextId + 1 }, match];
 }
@@ -48,15 +76,6 @@ function casualMatch(league, input) {
 	refuseUnlessActive(league, [playerAId, playerBId]);
 	return addMatch(league, { playerAId, playerBId, rules }, input);
 }
-
-/** The fields of a match that has no result yet. */
-export const IN_PROGRESS = {
-	status: 'in_progress',
-	winner: null,
-	ratingDeltaA: null,
-	ratingDeltaB: null,
-	endedAt: null,
-};
 
 /**
  * Finds or starts the live match that the input names, and gives `[league, match]`. It is named by

@@ -1,10 +1,10 @@
 import { sideOf } from '../scoring/index.js';
-import { withResults } from '../tournaments/index.js';
+import { liveMatchesIn, withResults } from '../tournaments/index.js';
 import { findPlayer, findTournament } from './lookups.js';
 import { abandonMatch, isUntouched } from './matches.js';
 import { refuseUnlessActive } from './players.js';
 import { refuseIf } from './Refusal.js';
-import { liveMatchesOf, withTournament } from './tournaments.js';
+import { withTournament } from './tournaments.js';
 
 /** Which of 'join', 'skip' and 'leave' are open to a player in king of the hill. */
 export function queueOptions({ status, kingId, queue }, playerId) {
@@ -14,8 +14,8 @@ export function queueOptions({ status, kingId, queue }, playerId) {
 	return playerId === queue.at(-1) ? ['leave'] : ['skip', 'leave'];
 }
 
-function callOffChallenge(league, tournamentId, playerId) {
-	const challenge = liveMatchesOf(league, tournamentId).find((match) => sideOf(match, playerId));
+function callOffChallenge(league, tournament, playerId) {
+	const challenge = liveMatchesIn(tournament, league.live).find((match) => sideOf(match, playerId));
 	if (!challenge) return league;
 	refuseIf(
 		!isUntouched(challenge),
@@ -36,7 +36,7 @@ export function changeQueue(league, { tournamentId, playerId, type }) {
 		queueChanges: [...queueChanges, { type, playerId, after: results.length }],
 	};
 	return withTournament(
-		callOffChallenge(league, tournamentId, playerId),
+		callOffChallenge(league, tournament, playerId),
 		withResults(changed, results),
 	);
 }

@@ -1,5 +1,5 @@
 import { removeById } from '../common/index.js';
-import { countMatch, ratingDeltas, ratingGain } from '../ratings/index.js';
+import { countMatches, ratingDeltas, ratingGain } from '../ratings/index.js';
 import {
 	faultInSets,
 	isWalkover,
@@ -8,7 +8,7 @@ import {
 	replayMatch,
 	seenFrom,
 } from '../scoring/index.js';
-import { withResults } from '../tournaments/index.js';
+import { addResults } from '../tournaments/index.js';
 import { findLiveMatch, findPlayer, findTournament } from './lookups.js';
 import { findOrStartMatch, withLiveMatch } from './matches.js';
 import { refuseFor, refuseIf } from './Refusal.js';
@@ -20,22 +20,22 @@ function finishMatch(league, decided, now) {
 		findPlayer(league, id),
 	);
 	const gain = isWalkover(decided) ? 0 : ratingGain(winner.rating, loser.rating);
-	const match = {
-		...decided,
-		...ratingDeltas(decided.winner, gain),
-		status: 'finished',
-		endedAt: now,
-	};
+	const { ratingDeltaA, ratingDeltaB } = ratingDeltas(decided.winner, gain);
+	const match = { ...decided, ratingDeltaA, ratingDeltaB, status: 'finished', endedAt: now };
+
+	const players = league.players.slice();
+	for (const player of [winner, loser])
+		players[players.indexOf(player)] = countMatches(player, [match]);
 
 	const rated = {
 		...league,
 		live: removeById(league.live, match.id),
-		history: league.history.concat(match),
-		players: countMatch(league.players, match),
+		history: league.history.concat([match]),
+		players,
 	};
 	if (!match.tournamentId) return rated;
 	const tournament = findTournament(league, match.tournamentId);
-	return withTournament(rated, withResults(tournament, tournament.results.concat(match)));
+	return withTournament(rated, addResults(tournament, [match]));
 }
 
 /** A tap that comes after match point changes nothing. */

@@ -1,6 +1,6 @@
 import { replaceById } from '../common/index.js';
 import { byRating } from '../players/index.js';
-import { readTournamentName, withResults } from '../tournaments/index.js';
+import { liveMatchesIn, readTournamentName, withResults } from '../tournaments/index.js';
 import { limitMet } from './freeTier.js';
 import { findTournament } from './lookups.js';
 import { abandonMatch } from './matches.js';
@@ -11,9 +11,6 @@ export const withTournament = (league, tournament) => ({
 	...league,
 	tournaments: replaceById(league.tournaments, tournament),
 });
-
-export const liveMatchesOf = (league, tournamentId) =>
-	league.live.filter((match) => match.tournamentId === tournamentId);
 
 export function createTournament(league, draft) {
 	const { format, playerIds, rules, tieBreak = 'standard', now } = draft;
@@ -44,9 +41,10 @@ export function createTournament(league, draft) {
 }
 
 export function finishTournament(league, { tournamentId, now }) {
-	const stopped = liveMatchesOf(league, tournamentId).reduce(
+	const tournament = findTournament(league, tournamentId);
+	const stopped = liveMatchesIn(tournament, league.live).reduce(
 		(next, { id }) => abandonMatch(next, { matchId: id, now }),
 		league,
 	);
-	return withTournament(stopped, { ...findTournament(league, tournamentId), status: 'finished' });
+	return withTournament(stopped, { ...tournament, status: 'finished' });
 }

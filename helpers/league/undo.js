@@ -1,14 +1,20 @@
-import { removeById } from '../common/index.js';
+import { countMatches, NEW_RECORD } from '../ratings/index.js';
 import { isWalkover, playerIdsOf, sideOf } from '../scoring/index.js';
 import {
 	matchesDependingOn,
 	queueChangesSince,
 	rewindQueue,
 	roundNameOf,
+	withResults,
 } from '../tournaments/index.js';
 import { describePairing } from './describeMatch.js';
-import { withHistory } from './league.js';
-import { findFinishedMatch, findMatch, findTournament, namesIn } from './lookups.js';
+import {
+	findFinishedMatch,
+	findMatch,
+	findTournament,
+	matchesOfPlayer,
+	namesIn,
+} from './lookups.js';
 import { IN_PROGRESS, isUntouched, withLiveMatch } from './matches.js';
 import { Refusal, refuseIf } from './Refusal.js';
 import { withTournament } from './tournaments.js';
@@ -21,6 +27,19 @@ const POINTS_AFTER_UNDO = {
 	entered: () => [],
 	walkover: (points) => points,
 };
+
+/** Takes a match out of the history, and counts its two players again from what remains. */
+function removeFromHistory(league, match) {
+	const history = league.history.slice();
+	history.splice(history.lastIndexOf(match), 1);
+	const recount = (player) =>
+		countMatches({ ...player, ...NEW_RECORD }, matchesOfPlayer(history, player.id));
+	return {
+		...league,
+		history,
+		players: league.players.map((player) => (sideOf(match, player.id) ? recount(player) : player)),
+	};
+}
 
 function checkUndo(league, tournament, match, { begun, confirmed }) {
 	if (tournament.format === 'knockout' && begun) {
@@ -47,18 +66,19 @@ function rewindTournament(league, match, confirmed) {
 		confirmed,
 	});
 
-	const reopened = withTournament(league, { ...rewindQueue(tournament, match), status: 'active' });
-	if (later.length === 0) return reopened;
-
 	const leaving = new Set(later);
+	const results = tournament.results.filter((each) => each !== match && !leaving.has(each));
+	const reopened = withResults({ ...rewindQueue(tournament, match), status: 'active' }, results);
 	const keepPlayedAsCasual = (matches) =>
 		matches
 			.filter((each) => !(leaving.has(each) && (isUntouched(each) || isWalkover(each))))
 			.map((each) => (leaving.has(each) ? { ...each, tournamentId: null, fixtureId: null } : each));
 	return {
-		...reopened,
+		...withTournament(league, reopened),
 		live: keepPlayedAsCasual(league.live),
-		history: keepPlayedAsCasual(league.history),
+		history: later.some(({ winner }) => winner)
+			? keepPlayedAsCasual(league.history)
+			: league.history,
 	};
 }
 
@@ -74,11 +94,8 @@ export function undo(league, { matchId, confirmed = false }) {
 	if (match.status === 'in_progress') return withLiveMatch(league, { ...match, points });
 
 	const rewound = match.tournamentId ? rewindTournament(league, match, confirmed) : league;
-	const reopened = points.length > 0 ? [{ ...match, ...IN_PROGRESS, kind: 'scored', points }] : [];
-	return withHistory(
-		{ ...rewound, live: [...rewound.live, ...reopened] },
-		removeById(rewound.history, matchId),
-	);
+	const reopened = points.length > 0 ? [{ ...match, ...IN_PROGRESS, points }] : [];
+	return removeFromHistory({ ...rewound, live: [...rewound.live, ...reopened] }, match);
 }
 
 export function canDeleteMatch({ history }, match) {
@@ -92,5 +109,5 @@ export function deleteMatch(league, { matchId }) {
 		!match || !canDeleteMatch(league, match),
 		'Only a casual match that is the latest of both players can be deleted.',
 	);
-	return withHistory(league, removeById(league.history, matchId));
+	return removeFromHistory(league, match);
 }

@@ -17,15 +17,12 @@ function count(player, match, side) {
 	}
 }
 
-/** The players after one more finished match. */
-export const countMatch = (players, match) =>
-	players.map((player) => {
-		const side = sideOf(match, player.id);
-		if (!side) return player;
-		const counted = { ...player };
-		count(counted, match, side);
-		return counted;
-	});
+/** The player after more finished matches of theirs. */
+export function countMatches(player, matches) {
+	const counted = { ...player };
+	for (const match of matches) count(counted, match, sideOf(match, player.id));
+	return counted;
+}
 
 /** The players with rating, wins, losses and streaks worked out from the whole history. */
 export function countHistory(players, history) {

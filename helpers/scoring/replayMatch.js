@@ -8,22 +8,24 @@ export function replayMatch(match) {
 	const { rules, points } = match;
 	const sets = [];
 	const setsWon = [0, 0];
-	let score = [0, 0];
+	let a = 0;
+	let b = 0;
 
-	for (const side of points) {
-		const own = side === 'A' ? 0 : 1;
-		score[own] += 1;
-		if (score[own] < winningScore(rules, score[1 - own])) continue;
+	// Counted, not `for…of`: an interpreter pays for an iterator at each of a table's many points.
+	for (let index = 0; index < points.length; index += 1) {
+		const side = points[index];
+		const own = side === 'A' ? ++a : ++b;
+		if (own < rules.pointsToWin || own < winningScore(rules, a + b - own)) continue;
 
-		sets.push(score);
-		setsWon[own] += 1;
-		if (setsWon[own] === setsToWin(rules)) {
-			return { sets, setsWon, score, setNo: sets.length, server: null, winner: side };
+		sets.push([a, b]);
+		if (++setsWon[side === 'A' ? 0 : 1] === setsToWin(rules)) {
+			return { sets, setsWon, score: [a, b], setNo: sets.length, server: null, winner: side };
 		}
-		score = [0, 0];
+		a = 0;
+		b = 0;
 	}
 
 	const setNo = sets.length + 1;
-	const server = serverAfter(match, setNo, score[0] + score[1]);
-	return { sets, setsWon, score, setNo, server, winner: null };
+	const server = serverAfter(match, setNo, a + b);
+	return { sets, setsWon, score: [a, b], setNo, server, winner: null };
 }

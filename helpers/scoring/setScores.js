@@ -30,13 +30,8 @@ export function faultInSets(sets, rules) {
 }
 
 /** A points list that replays to these sets: level for as long as can be, then the winner's rest. */
-export function pointsForSets(sets) {
-	const points = [];
-	for (const [a, b] of sets) {
-		for (let count = 1; count <= Math.max(a, b); count += 1) {
-			if (count <= a) points.push('A');
-			if (count <= b) points.push('B');
-		}
-	}
-	return points;
-}
+export const pointsForSets = (sets) =>
+	sets
+		.map(([a, b]) => 'AB'.repeat(Math.min(a, b)) + (a > b ? 'A' : 'B').repeat(Math.abs(a - b)))
+		.join('')
+		.split('');

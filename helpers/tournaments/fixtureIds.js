@@ -2,6 +2,6 @@
 export const fixtureIdAt = (round, slot) => `${round}.${slot}`;
 
 export function placeOf(fixtureId) {
-	const [round, slot] = fixtureId.split('.').map(Number);
-	return { round, slot };
+	const dot = fixtureId.indexOf('.');
+	return { round: Number(fixtureId.slice(0, dot)), slot: Number(fixtureId.slice(dot + 1)) };
 }

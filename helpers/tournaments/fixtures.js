@@ -7,12 +7,18 @@ import { formatOf } from './formats/index.js';
 // Fixtures are never stored: they follow from the seeding and the matches, so the two can't
 // disagree. `live` is always the league's matches in progress.
 
-const matchesIn = (tournament, live) =>
-	tournament.results.concat(live.filter(({ tournamentId }) => tournamentId === tournament.id));
+export const liveMatchesIn = (tournament, live) =>
+	live.filter(({ tournamentId }) => tournamentId === tournament.id);
+
+/** Gives `matchAt(round, slot)`: the fixture's match, finished or live, or null. */
+function matchFinder(tournament, live) {
+	const playing = new Map(liveMatchesIn(tournament, live).map((match) => [match.fixtureId, match]));
+	return (round, slot) =>
+		tournament.resultsByRound[round]?.[slot] ?? playing.get(fixtureIdAt(round, slot)) ?? null;
+}
 
 function fixtureAt(tournament, round, slot, matchAt) {
-	const id = fixtureIdAt(round, slot);
-	const match = matchAt(id) ?? null;
+	const match = matchAt(round, slot);
 	const { playerAId, playerBId, isBye } = formatOf(tournament).pairing(
 		tournament,
 		round,
@@ -20,7 +26,7 @@ function fixtureAt(tournament, round, slot, matchAt) {
 		matchAt,
 	);
 	return {
-		id,
+		id: fixtureIdAt(round, slot),
 		tournamentId: tournament.id,
 		round,
 		slot,
@@ -36,8 +42,7 @@ function fixtureAt(tournament, round, slot, matchAt) {
 
 /** Every fixture, round by round. */
 export function fixturesOf(tournament, live) {
-	const matches = new Map(matchesIn(tournament, live).map((match) => [match.fixtureId, match]));
-	const matchAt = (fixtureId) => matches.get(fixtureId);
+	const matchAt = matchFinder(tournament, live);
 	return formatOf(tournament)
 		.roundSizes(tournament)
 		.flatMap((size, index) =>
@@ -48,10 +53,9 @@ export function fixturesOf(tournament, live) {
 /** One fixture, without working out the others; null if there is no such place. */
 export function findFixture(tournament, live, fixtureId) {
 	const { round, slot } = placeOf(fixtureId);
-	const matches = matchesIn(tournament, live);
-	const matchAt = (id) => matches.find((match) => match.fixtureId === id);
+
 	const exists = slot < formatOf(tournament).roundSizes(tournament)[round - 1];
-	return exists ? fixtureAt(tournament, round, slot, matchAt) : null;
+	return exists ? fixtureAt(tournament, round, slot, matchFinder(tournament, live)) : null;
 }
 
 export const roundNameOf = (tournament, fixtureId) =>
@@ -60,7 +64,7 @@ export const roundNameOf = (tournament, fixtureId) =>
 /** The matches, finished or live, whose players were decided by this one's result. */
 export function matchesDependingOn(tournament, live, match) {
 	const place = placeOf(match.fixtureId);
-	return matchesIn(tournament, live).filter(({ fixtureId }) =>
+	return [...tournament.results, ...liveMatchesIn(tournament, live)].filter(({ fixtureId }) =>
 		formatOf(tournament).dependsOn(placeOf(fixtureId), place),
 	);
 }

@@ -1,4 +1,5 @@
 import { formatWeekday, readName } from '../text/index.js';
+import { placeOf } from './fixtureIds.js';
 import { formatOf, FORMATS } from './formats/index.js';
 
 const MAX_NAME_LENGTH = 60;
@@ -15,11 +16,24 @@ export function suggestName(format, tournaments, now = Date.now()) {
 	return name;
 }
 
-/** The tournament with these finished matches, in order of finishing, and what follows from them. */
-export function withResults(tournament, results) {
-	const played = { ...tournament, results };
-	return { ...played, ...(formatOf(played).hill?.(played) ?? NO_HILL) };
+/**
+ * The tournament after more finished matches. It holds them twice: as `results`, in order of
+ * finishing, and as `resultsByRound[round][slot]`, which finds a fixture's without a search.
+ */
+export function addResults(tournament, matches) {
+	const resultsByRound = tournament.resultsByRound.slice();
+	for (const match of matches) {
+		const { round, slot } = placeOf(match.fixtureId);
+		resultsByRound[round] = resultsByRound[round]?.slice() ?? [];
+		resultsByRound[round][slot] = match;
+	}
+	const played = { ...tournament, results: tournament.results.concat(matches), resultsByRound };
+	return Object.assign(played, formatOf(played).hill?.(played));
 }
+
+/** The tournament with exactly these results. */
+export const withResults = (tournament, results) =>
+	addResults({ ...tournament, ...NO_HILL, results: [], resultsByRound: [] }, results);
 
 const matchCountOf = (tournament) => formatOf(tournament).matchCount(tournament.playerIds.length);
 

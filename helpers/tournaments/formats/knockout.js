@@ -1,7 +1,6 @@
 import { range } from '../../common/index.js';
 import { winnerIdOf } from '../../scoring/index.js';
 import { formatCount } from '../../text/index.js';
-import { fixtureIdAt } from '../fixtureIds.js';
 
 const LAST_ROUNDS = ['Final', 'Semi-finals', 'Quarter-finals'];
 
@@ -23,7 +22,7 @@ function firstRoundPairing({ playerIds }, slot) {
 }
 
 function whoAdvances(tournament, round, slot, matchAt) {
-	const match = matchAt(fixtureIdAt(round, slot));
+	const match = matchAt(round, slot);
 	if (match) return winnerIdOf(match);
 	if (round > 1) return null;
 	const { playerAId, isBye } = firstRoundPairing(tournament, slot);
