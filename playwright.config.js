@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/chromium.js';
-import { SITES } from './test/browser/sites.js';
 
 export default defineConfig({
 	testDir: 'test/browser',
@@ -16,8 +15,4 @@ export default defineConfig({
 		actionTimeout: 15_000,
 		screenshot: 'only-on-failure',
 	},
-	webServer: Object.values(SITES).map(({ folder, port }) => ({
-		command: `sirv ${folder} --host 127.0.0.1 --port ${port} --quiet`,
-		port,
-	})),
 });
