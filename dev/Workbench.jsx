@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 're
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import App from '../App.js';
 import Caption from '../components/Common/Caption.jsx';
-import { colors, layout } from '../theme/index.js';
+import { colors } from '../theme/index.js';
 import Controls from './Controls.jsx';
 import { appStorage, billing, FAIR_CONDITIONS, loopback, SET_CONDITION } from './standIns.js';
 
@@ -33,7 +33,7 @@ export default function Workbench() {
 
 	return (
 		<SafeAreaProvider style={[styles.bench, isBeside && styles.beside]}>
-			<View testID="phone" style={layout.fill}>
+			<View style={styles.app}>
 				{isRunning && (
 					<App
 						key={launch}
@@ -71,6 +71,8 @@ export default function Workbench() {
 
 const styles = StyleSheet.create({
 	bench: { backgroundColor: colors.page },
+	// The app's menus place themselves by the window, so they may reach over the panel.
+	app: { flex: 1, zIndex: 1 },
 	beside: { flexDirection: 'row' },
 	panel: { backgroundColor: colors.hairline },
 	sidePanel: { width: 320 },

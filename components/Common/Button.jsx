@@ -28,5 +28,5 @@ export default function Button({ kind = 'secondary', label, style, ...props }) {
 const styles = StyleSheet.create({
 	button: { borderRadius: radius.button, borderWidth: 1 },
 	content: { minHeight: 46 },
-	label: { fontSize: 16, letterSpacing: 0 },
+	label: { fontSize: 16, fontWeight: '600', letterSpacing: 0 },
 });

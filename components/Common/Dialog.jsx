@@ -1,6 +1,8 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDialog from '../../hooks/useDialog.js';
+import useSize from '../../hooks/useSize.js';
 import { layout, radius, space } from '../../theme/index.js';
 import Button from './Button.jsx';
 import ButtonRow from './ButtonRow.jsx';
@@ -20,6 +22,13 @@ export default function Dialog({
 	children,
 }) {
 	const { close } = useDialog();
+	const { top, bottom } = useSafeAreaInsets();
+	const [room, onLayout] = useSize();
+	// In points: on iOS, Paper spreads a card's style over two views, which breaks percentages.
+	const size = {
+		width: Math.min(440, room.width - 2 * space.page),
+		maxHeight: room.height - top - bottom - 2 * space.gap,
+	};
 
 	const content = (
 		<View role="dialog" aria-modal aria-label={title} style={styles.content}>
@@ -37,12 +46,12 @@ export default function Dialog({
 
 	return (
 		<KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-			<View style={layout.fill}>
+			<View style={layout.fill} onLayout={onLayout}>
 				<PaperDialog
 					visible
 					dismissable={!hasDraft}
 					onDismiss={close}
-					style={[layout.card, styles.card]}
+					style={[layout.card, styles.card, size]}
 				>
 					{holdsList ? (
 						content
@@ -60,9 +69,6 @@ export default function Dialog({
 const styles = StyleSheet.create({
 	card: {
 		alignSelf: 'center',
-		width: '90%',
-		maxWidth: 440,
-		maxHeight: '94%',
 		marginHorizontal: 0,
 		marginVertical: 0,
 		borderRadius: radius.dialog,

@@ -38,10 +38,13 @@ export default function LineChart({ values, baseline, height, label, formatValue
 						style={[
 							styles.segment,
 							{
-								left: x - length / 2,
-								top: y - STROKE / 2,
-								width: length,
-								transform: [{ rotate: `${angle}rad` }],
+								width: length + STROKE,
+								// Moved by a transform, which isn't rounded to pixels, so the joints are smooth.
+								transform: [
+									{ translateX: x - (length + STROKE) / 2 },
+									{ translateY: y - STROKE / 2 },
+									{ rotate: `${angle}rad` },
+								],
 							},
 						]}
 					/>

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from 'react-native-paper';
 import useServices from '../../hooks/useServices.js';
 import { colors, radius } from '../../theme/index.js';
@@ -12,27 +12,26 @@ export default function SaveBanner({ floating }) {
 	if (!hasFailed) return null;
 
 	return (
-		<Banner
-			visible
-			elevation={0}
-			style={[styles.banner, floating && styles.floating]}
-			contentStyle={styles.content}
-		>
-			<Text variant="strong" tone="onBall" maxFontSizeMultiplier={1.3}>
-				{"Couldn't save — free up space"}
-			</Text>
-		</Banner>
+		<View style={floating && styles.floating}>
+			<Banner visible elevation={0} style={styles.banner} contentStyle={styles.content}>
+				<Text variant="strong" tone="onBall" maxFontSizeMultiplier={1.3}>
+					{"Couldn't save — free up space"}
+				</Text>
+			</Banner>
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	banner: { backgroundColor: colors.loss, pointerEvents: 'none' },
+	banner: { backgroundColor: colors.loss },
 	floating: {
 		position: 'absolute',
 		bottom: 0,
 		alignSelf: 'center',
 		width: 250,
 		borderRadius: radius.button,
+		overflow: 'hidden',
+		pointerEvents: 'none',
 	},
 	// Paper leaves room for buttons that this banner doesn't have.
 	content: { marginTop: -14, marginBottom: -6 },

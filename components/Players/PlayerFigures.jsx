@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
 	figure: {
 		flexGrow: 1,
 		flexShrink: 1,
-		minWidth: '22%',
+		minWidth: '29%',
 		gap: 2,
 		paddingVertical: 10,
 		paddingHorizontal: 4,

@@ -1,28 +1,13 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { NAME_MARGIN } from '../../helpers/drawing/index.js';
-import { scorePoint } from '../../helpers/league/index.js';
-import useServices from '../../hooks/useServices.js';
+import { isByFinger } from '../../hooks/useFingerTaps.js';
 import { colors } from '../../theme/index.js';
 import Text from '../Common/Text.jsx';
 import Pop from './Pop.jsx';
 
-/**
- * A Pressable follows one finger at a time, and would drop a tap made while another finger is still
- * down. So fingers score as they lift, and `onPress` is left for mice, keys and screen readers.
- */
-const everyTap = (onTap) => ({
-	onTouchEnd(event) {
-		if (event.cancelable) event.preventDefault();
-		onTap();
-	},
-	onPress(event) {
-		if (!event?.nativeEvent?.changedTouches?.length) onTap();
-	},
-});
-
-function TapZone({ matchId, side, name, points, isServing, ...sizes }) {
-	const { store } = useServices();
+/** One player's half. It leaves fingers to `TapZones`, which follows all of them at once. */
+function TapZone({ side, name, points, isServing, onPoint, ...sizes }) {
 	const { nameSize, nameLines, nameRoom, digitSize, dotSize, dotRoom } = sizes;
 
 	return (
@@ -30,7 +15,7 @@ function TapZone({ matchId, side, name, points, isServing, ...sizes }) {
 			role="button"
 			aria-label={`Point for ${name}, ${points}${isServing ? ', serving' : ''}`}
 			style={({ pressed }) => [styles.zone, pressed && styles.pressed]}
-			{...everyTap(() => store.apply(scorePoint, { matchId, side }))}
+			onPress={(event) => isByFinger(event) || onPoint(side)}
 		>
 			<View style={styles.content}>
 				<View style={[styles.name, { height: nameRoom }]}>

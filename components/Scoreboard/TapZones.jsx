@@ -1,15 +1,33 @@
-import { StyleSheet, View } from 'react-native';
+import { useCallback } from 'react';
+import { I18nManager, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { zoneSizes } from '../../helpers/drawing/index.js';
-import { namesIn } from '../../helpers/league/index.js';
+import { namesIn, scorePoint } from '../../helpers/league/index.js';
 import { ofSide, playerIdsOf, seenFrom, SIDES } from '../../helpers/scoring/index.js';
+import useFingerTaps from '../../hooks/useFingerTaps.js';
 import useLeague from '../../hooks/useLeague.js';
+import useServices from '../../hooks/useServices.js';
 import useSize from '../../hooks/useSize.js';
 import { colors } from '../../theme/index.js';
 import TapZone from './TapZone.jsx';
 
 export default function TapZones({ match, state, leftSide, sizes, isWall }) {
+	const { store } = useServices();
+	const insets = useSafeAreaInsets();
 	const [{ width, height }, onLayout] = useSize();
 	const names = playerIdsOf(match).map(useLeague(namesIn));
+
+	const sides = seenFrom(leftSide, SIDES);
+	const score = useCallback(
+		(side) => store.apply(scorePoint, { matchId: match.id, side }),
+		[store, match.id],
+	);
+
+	// By position, because Android reports every finger to the view that the first one landed on.
+	const fingerHandlers = useFingerTaps((pageX) => {
+		const [left, right] = I18nManager.isRTL ? [...sides].reverse() : sides;
+		score(pageX < insets.left + width / 2 ? left : right);
+	});
 
 	const fitted = zoneSizes({ width: width / 2, height }, sizes, {
 		names,
@@ -18,16 +36,17 @@ export default function TapZones({ match, state, leftSide, sizes, isWall }) {
 	});
 
 	return (
-		<View style={styles.zones} onLayout={onLayout}>
+		<View style={styles.zones} onLayout={onLayout} {...fingerHandlers}>
 			<View style={[styles.net, !isWall && { top: sizes.small * 4 }]} />
-			{seenFrom(leftSide, SIDES).map((side) => (
+			{sides.map((side) => (
 				<TapZone
 					key={side}
-					matchId={match.id}
+
 					side={side}
 					name={ofSide(names, side)}
 					points={ofSide(state.score, side)}
 					isServing={state.server === side}
+					onPoint={score}
 					{...fitted}
 				/>
 			))}

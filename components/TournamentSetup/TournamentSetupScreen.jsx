@@ -8,6 +8,7 @@ import {
 import { activePlayers } from '../../helpers/players/index.js';
 import { FORMATS, readTournamentName, suggestName } from '../../helpers/tournaments/index.js';
 import useApply from '../../hooks/useApply.js';
+import useDraftGuard from '../../hooks/useDraftGuard.js';
 import useGoTo from '../../hooks/useGoTo.js';
 import useLeague from '../../hooks/useLeague.js';
 import useServices from '../../hooks/useServices.js';
@@ -32,6 +33,7 @@ export default function TournamentSetupScreen({ navigation }) {
 	const [pickedIds, setPickedIds] = useState([]);
 	const [rules, setRules] = useState(league.settings.defaultRules);
 	const [tieBreak, setTieBreak] = useState('standard');
+	useDraftGuard(Boolean(typedName));
 
 	// A locked format stays wanted, and takes effect on coming back with the full version.
 	const limitOn = (format) => limitMet(league, { format });

@@ -1,4 +1,4 @@
-export const BRACKET_CELL = { width: 176, height: 74 };
+export const BRACKET_CELL = { width: 164, height: 74 };
 export const BRACKET_MARGIN = 16;
 export const BRACKET_GUTTER = 30;
 

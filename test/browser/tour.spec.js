@@ -62,7 +62,7 @@ async function look({ page }, name) {
 	await page.waitForTimeout(FADE_MS);
 	await expect
 		.soft(async () => expect(await inspect(page)).toEqual([]), name)
-		.toPass({ timeout: Number(process.env.T ?? 10_000) });
+		.toPass({ timeout: 10_000 });
 	await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 }
 

@@ -21,7 +21,7 @@ export const playerNames = (count) =>
 	});
 
 /** Plays a match out by chance. Players added earlier are a little better. */
-export function playByChance(club, input, random) {
+function playByChance(club, input, random) {
 	const match = club.match(club.open({ ...input, toss: random() < 0.5 ? 'A' : 'B' }));
 	const edge = Number(match.playerAId) < Number(match.playerBId) ? 0.53 : 0.47;
 	const rallies = range(300).map(() => (random() < edge ? 'A' : 'B'));

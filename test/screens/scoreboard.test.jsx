@@ -26,15 +26,18 @@ const expectOnTheLeft = (name) => expect(zones()[0]).toHaveAccessibleName(new Re
 test('taps count one each: within one frame, and from overlapping fingers', async () => {
 	await launchWithPair();
 	await startMatch();
-	const [left, right] = zones();
+	const [left] = zones();
 	await act(async () => [left, left, left].forEach((zone) => fireEvent.press(zone)));
 	expect(score()).toBe('3–0');
 
-	// The second finger gets no press of its own; the first gets both events.
-	const finger = { nativeEvent: { changedTouches: [{}] } };
-	fireEvent(right, 'touchEnd', finger);
-	fireEvent(left, 'touchEnd', finger);
-	fireEvent.press(left, finger);
+	// As on Android: both fingers are reported to the first one's view, and only one makes a press.
+	const fingers = [10, 700].map((pageX, identifier) => ({
+		nativeEvent: { changedTouches: [{ identifier, pageX }] },
+	}));
+	for (const event of ['touchStart', 'touchEnd']) {
+		fingers.forEach((finger) => fireEvent(left, event, finger));
+	}
+	fireEvent.press(left, fingers[0]);
 	await wait();
 	expect(score()).toBe('4–1');
 });

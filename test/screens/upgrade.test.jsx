@@ -27,6 +27,9 @@ test('a locked format leads to Upgrade, and the draft is there afterwards', asyn
 	sees('€6.99');
 	await press('Buy');
 	await press('Continue');
+	await press('Back');
+	sees('Discard this draft?');
+	await press('Cancel');
 	await press('Create tournament');
 	expect(screen.getByRole('heading')).toHaveTextContent('Garage open');
 	sees('Knockout · 0 of 1 played');
