@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { findFinishedMatch, namesIn } from '../../helpers/league/index.js';
-import { playerIdsOf, ralliesBySet } from '../../helpers/scoring/index.js';
+import { playerIdsOf, ralliesBySet, winnerFirst } from '../../helpers/scoring/index.js';
 import { matchAsText } from '../../helpers/sharing/index.js';
 import { formatDateTime } from '../../helpers/text/index.js';
 import useLeague from '../../hooks/useLeague.js';
@@ -25,8 +25,9 @@ export default function MatchDetailScreen({ route }) {
 	const nameOf = useLeague(namesIn);
 	if (!match) return null;
 
-	const names = playerIdsOf(match).map(nameOf);
-	const sets = ralliesBySet(match);
+	const told = winnerFirst(match);
+	const names = playerIdsOf(told).map(nameOf);
+	const sets = ralliesBySet(told);
 
 	return (
 		<Screen

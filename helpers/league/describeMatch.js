@@ -4,7 +4,7 @@ import {
 	ofSide,
 	playerIdsOf,
 	replayMatch,
-	seenFrom,
+	winnerFirst,
 } from '../scoring/index.js';
 import { formatScore, formatSets } from '../text/index.js';
 
@@ -19,19 +19,19 @@ export function describeLiveSets(match) {
 
 /** The words for a finished match, with every score from the winner's side. */
 export function describeResult(match, nameOf) {
-	const winnerFirst = (pair) => seenFrom(match.winner, pair);
-	const [winner, loser] = winnerFirst(playerIdsOf(match)).map(nameOf);
+	const told = winnerFirst(match);
+	const [winner, loser] = playerIdsOf(told).map(nameOf);
 	if (isWalkover(match))
 		return { winner, loser, tally: 'W/O', headline: `${winner} wins`, sets: 'Walkover' };
 
-	const { sets, setsWon } = replayMatch(match);
-	const tally = formatScore(winnerFirst(setsWon));
+	const { sets, setsWon } = replayMatch(told);
+	const tally = formatScore(setsWon);
 	return {
 		winner,
 		loser,
 		tally,
 		headline: `${winner} wins ${tally}`,
-		sets: formatSets(sets.map(winnerFirst)),
+		sets: formatSets(sets),
 	};
 }
 

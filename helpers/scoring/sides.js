@@ -18,3 +18,18 @@ export function sideOf(match, playerId) {
 	if (match.playerAId === playerId) return 'A';
 	return match.playerBId === playerId ? 'B' : null;
 }
+
+/** The same finished match, told with its winner as side A. */
+export function winnerFirst(match) {
+	if (match.winner === 'A') return match;
+	return {
+		...match,
+		playerAId: match.playerBId,
+		playerBId: match.playerAId,
+		ratingDeltaA: match.ratingDeltaB,
+		ratingDeltaB: match.ratingDeltaA,
+		firstServer: otherSide(match.firstServer),
+		points: match.points.map(otherSide),
+		winner: 'A',
+	};
+}

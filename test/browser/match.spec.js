@@ -142,3 +142,26 @@ test('long names and a three-digit score show whole at every size', async ({ app
 		}
 	}
 });
+
+for (const [reducedMotion, moves] of [
+	['no-preference', true],
+	['reduce', false],
+]) {
+	test(`with reduced motion at "${reducedMotion}", the score ${moves ? 'moves' : 'stays still'}`, async ({
+		app,
+		page,
+	}) => {
+		await page.emulateMedia({ reducedMotion });
+		await page.clock.install();
+		await app.launch({ league: leagueAt([]) });
+		await expect(app.points('A')).toHaveText('0');
+		await page.clock.pauseAt(Date.now() + 60_000);
+		const heightOf = async () => (await app.points('A').boundingBox()).height;
+		const atRest = await heightOf();
+
+		await app.zone('Mira').dispatchEvent('click');
+		await expect(app.points('A')).toHaveText('1');
+		await page.clock.runFor(50);
+		expect((await heightOf()) < atRest).toBe(moves);
+	});
+}

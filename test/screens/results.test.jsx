@@ -39,6 +39,21 @@ test('match details list the points, and can reopen the match', async () => {
 	sees('In progress');
 });
 
+test("match details give every score from the winner's side", async () => {
+	const club = clubToday();
+	club.play(club.casual('Mira', 'Wen'), '0-11, 3-11');
+	await launch({ league: club.league });
+	await press(/^Wen beat Mira/);
+	for (const text of [
+		'11–0, 11–3',
+		'Set 1 · 11–0',
+		'2–0',
+		'Wen leads above the line, Mira below it.',
+	])
+		sees(text);
+	expect(screen.getAllByText(/^Serve:/)[0]).toHaveTextContent('Serve: Mira');
+});
+
 test('deleting a match asks first and leaves its page', async () => {
 	await launch({ league: clubToday().league });
 	await press(/^Mira beat Jonas/);
