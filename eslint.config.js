@@ -30,6 +30,7 @@ export default defineConfig([
 	expo,
 	{
 		rules: {
+			curly: ['error', 'multi-line'],
 			eqeqeq: 'error',
 			'no-shadow': 'error',
 			'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -22,8 +22,9 @@ export default function useTimeOut(matchId) {
 		const pointsNow = () => findLiveMatch(store.getLeague(), matchId)?.points;
 		const pointsAtStart = pointsNow();
 		const unsubscribe = store.subscribe(() => {
-			if (pointsNow() !== pointsAtStart || store.getLeague().board.matchId !== matchId)
+			if (pointsNow() !== pointsAtStart || store.getLeague().board.matchId !== matchId) {
 				setSecondsLeft(null);
+			}
 		});
 
 		return () => {

@@ -26,8 +26,9 @@ for (const platform of ['ios', 'android']) {
 	console.log(
 		`${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode, with nothing from dev/ or test/`,
 	);
-	if (platform === 'android')
+	if (platform === 'android') {
 		assert.ok(size < MAX_ANDROID_BYTES, 'The Android bytecode is over 4.2 MB');
+	}
 }
 
 const { android, ios } = JSON.parse(execSync('npx expo config --type introspect --json'))._internal

@@ -25,7 +25,6 @@ export default function Row({
 				left={() => left}
 				right={() => right}
 				role={onPress && 'button'}
-
 				onPress={onPress}
 				borderless
 				style={[styles.item, action && styles.beforeAction]}

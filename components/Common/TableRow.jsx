@@ -33,7 +33,6 @@ export default function TableRow({ columns, row, index, onPress }) {
 	return (
 		<TouchableRipple
 			role="button"
-
 			onPress={onPress}
 			style={[styles.row, index % 2 === 1 && styles.striped]}
 		>

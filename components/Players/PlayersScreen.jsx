@@ -55,7 +55,6 @@ export default function PlayersScreen() {
 					<Row
 						title={<Text variant="strong">{player.name}</Text>}
 						right={<Text tone="quiet">{player.rating}</Text>}
-
 						action={<PlayerMenu player={player} label={`More for ${player.name}`} />}
 						onPress={() => goTo.player(player.id)}
 					/>

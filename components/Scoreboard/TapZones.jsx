@@ -41,7 +41,6 @@ export default function TapZones({ match, state, leftSide, sizes, isWall }) {
 			{sides.map((side) => (
 				<TapZone
 					key={side}
-
 					side={side}
 					name={ofSide(names, side)}
 					points={ofSide(state.score, side)}

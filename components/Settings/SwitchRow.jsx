@@ -8,7 +8,6 @@ export default function SwitchRow({ title, detail, value, onChange }) {
 		<Row
 			title={title}
 			detail={detail}
-
 			role="switch"
 			aria-checked={value}
 			onPress={() => onChange(!value)}

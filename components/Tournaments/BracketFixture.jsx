@@ -62,7 +62,6 @@ function BracketFixture({ fixture, tournament }) {
 				{fixture.isPending || fixture.winnerId ? (
 					<TouchableRipple
 						role="button"
-
 						onPress={() => goTo.fixture(fixture)}
 						style={styles.button}
 					>

@@ -13,8 +13,9 @@ function FixtureRow({ fixture, rules, detail }) {
 	const goTo = useGoTo();
 	const nameOf = useLeague(namesIn);
 
-	if (fixture.isBye)
+	if (fixture.isBye) {
 		return <Caption style={styles.bye}>{`Bye: ${nameOf(fixture.playerAId)}`}</Caption>;
+	}
 	if (fixture.winnerId) return <ResultRow match={fixture.match} />;
 	if (!fixture.isPending) return <PairingRow pairing={fixture} detail="Not played" />;
 	return (

@@ -21,8 +21,9 @@ export function describeLiveSets(match) {
 export function describeResult(match, nameOf) {
 	const told = winnerFirst(match);
 	const [winner, loser] = playerIdsOf(told).map(nameOf);
-	if (isWalkover(match))
+	if (isWalkover(match)) {
 		return { winner, loser, tally: 'W/O', headline: `${winner} wins`, sets: 'Walkover' };
+	}
 
 	const { sets, setsWon } = replayMatch(told);
 	const tally = formatScore(setsWon);

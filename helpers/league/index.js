@@ -1,6 +1,7 @@
 export * from './createStore.js';
 export * from './describeMatch.js';
 export * from './freeTier.js';
+export * from './history.js';
 export * from './league.js';
 export * from './lookups.js';
 export * from './matches.js';

@@ -24,8 +24,9 @@ function finishMatch(league, decided, now) {
 	const match = { ...decided, ratingDeltaA, ratingDeltaB, status: 'finished', endedAt: now };
 
 	const players = league.players.slice();
-	for (const player of [winner, loser])
+	for (const player of [winner, loser]) {
 		players[players.indexOf(player)] = countMatches(player, [match]);
+	}
 
 	const rated = {
 		...league,

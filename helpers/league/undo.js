@@ -1,5 +1,4 @@
-import { countMatches, NEW_RECORD } from '../ratings/index.js';
-import { isWalkover, playerIdsOf, sideOf } from '../scoring/index.js';
+import { isWalkover } from '../scoring/index.js';
 import {
 	matchesDependingOn,
 	queueChangesSince,
@@ -8,15 +7,10 @@ import {
 	withResults,
 } from '../tournaments/index.js';
 import { describePairing } from './describeMatch.js';
-import {
-	findFinishedMatch,
-	findMatch,
-	findTournament,
-	matchesOfPlayer,
-	namesIn,
-} from './lookups.js';
+import { removeFromHistory } from './history.js';
+import { findMatch, findTournament, namesIn } from './lookups.js';
 import { IN_PROGRESS, isUntouched, withLiveMatch } from './matches.js';
-import { Refusal, refuseIf } from './Refusal.js';
+import { Refusal } from './Refusal.js';
 import { withTournament } from './tournaments.js';
 
 /** A refusal that the same change with `confirmed: true` gets past. */
@@ -27,19 +21,6 @@ const POINTS_AFTER_UNDO = {
 	entered: () => [],
 	walkover: (points) => points,
 };
-
-/** Takes a match out of the history, and counts its two players again from what remains. */
-function removeFromHistory(league, match) {
-	const history = league.history.slice();
-	history.splice(history.lastIndexOf(match), 1);
-	const recount = (player) =>
-		countMatches({ ...player, ...NEW_RECORD }, matchesOfPlayer(history, player.id));
-	return {
-		...league,
-		history,
-		players: league.players.map((player) => (sideOf(match, player.id) ? recount(player) : player)),
-	};
-}
 
 function checkUndo(league, tournament, match, { begun, confirmed }) {
 	if (tournament.format === 'knockout' && begun) {
@@ -96,18 +77,4 @@ export function undo(league, { matchId, confirmed = false }) {
 	const rewound = match.tournamentId ? rewindTournament(league, match, confirmed) : league;
 	const reopened = points.length > 0 ? [{ ...match, ...IN_PROGRESS, points }] : [];
 	return removeFromHistory({ ...rewound, live: [...rewound.live, ...reopened] }, match);
-}
-
-export function canDeleteMatch({ history }, match) {
-	const latestOf = (playerId) => history.findLast((each) => sideOf(each, playerId));
-	return !match.tournamentId && playerIdsOf(match).every((id) => latestOf(id)?.id === match.id);
-}
-
-export function deleteMatch(league, { matchId }) {
-	const match = findFinishedMatch(league, matchId);
-	refuseIf(
-		!match || !canDeleteMatch(league, match),
-		'Only a casual match that is the latest of both players can be deleted.',
-	);
-	return removeFromHistory(league, match);
 }

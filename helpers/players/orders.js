@@ -24,8 +24,9 @@ export const leaderboardOf = memoize((players) => {
 export const lastPlayedIn = memoize((history) => {
 	const positions = new Map();
 	history.forEach((match, index) => {
-		if (!isWalkover(match))
+		if (!isWalkover(match)) {
 			positions.set(match.playerAId, index + 1).set(match.playerBId, index + 1);
+		}
 	});
 	return (playerId) => positions.get(playerId) ?? 0;
 });

@@ -46,8 +46,9 @@ export function createWriter(storage, stored) {
 	}
 
 	async function write(league) {
-		if (PAGED_LISTS.some(([name]) => league[name] !== lists[name]?.records))
+		if (PAGED_LISTS.some(([name]) => league[name] !== lists[name]?.records)) {
 			await saveLists(league);
+		}
 		await storage.save(HEAD_KEY, encodeHead(league, { indexKey: index.key, nextKey }));
 		if (!isTidy) await tidy();
 	}

@@ -118,8 +118,9 @@ export function rankPlayers(playerIds, results, tieBreak = 'standard') {
 	for (const tied of splitBy(playerIds, (playerId) => overall.rows.get(playerId).points)) {
 		for (const level of settle(tied, overall.results, system.steps)) {
 			const place = table.length + 1;
-			for (const id of level)
+			for (const id of level) {
 				table.push({ ...overall.rows.get(id), place, aboveOn: aboveOn.get(id) ?? null });
+			}
 		}
 	}
 	return table;

@@ -20,8 +20,9 @@ export function driveApp(page) {
 		answer: (name) => page.getByRole('dialog').getByRole('button', named(name)).click(),
 
 		async pick(...names) {
-			for (const name of names)
+			for (const name of names) {
 				await page.getByRole('checkbox', { name: startingWith(`${name},`) }).click();
+			}
 		},
 
 		async menu(item, anchor = 'More') {

@@ -133,8 +133,9 @@ test('long names and a three-digit score show whole at every size', async ({ app
 		]) {
 			await page.setViewportSize(size);
 			await expect.poll(() => inspect(page)).toEqual([]);
-			for (const name of names)
+			for (const name of names) {
 				await expect.poll(() => app.text(name).evaluate(isWhole)).toBe(true);
+			}
 			for (const part of [app.points('A'), app.points('B'), page.getByTestId('serve-dot')]) {
 				await expect(part).toBeInViewport({ ratio: 0.99 });
 			}

@@ -48,8 +48,9 @@ export class Model {
 	/** The pairs who are due to play in a tournament. */
 	pendingPairs(cup) {
 		if (cup.isFinished) return [];
-		if (cup.format === 'king_of_hill')
+		if (cup.format === 'king_of_hill') {
 			return cup.hill.line.length > 1 ? [cup.hill.line.slice(0, 2)] : [];
+		}
 
 		const pairs = [];
 		const meet = (a, b) => {
@@ -64,14 +65,15 @@ export class Model {
 			);
 			return b === 'bye' ? a : a && b && meet(a, b);
 		};
-		if (cup.format === 'round_robin')
+		if (cup.format === 'round_robin') {
 			cup.seeds.forEach((a, index) => cup.seeds.slice(index + 1).forEach((b) => meet(a, b)));
-		else
+		} else {
 			winnerOf(
 				seedOrder(2 ** Math.ceil(Math.log2(cup.seeds.length))).map(
 					(seed) => cup.seeds[seed] ?? 'bye',
 				),
 			);
+		}
 		return pairs;
 	}
 
@@ -83,8 +85,9 @@ export class Model {
 			this.players.some(
 				(other) => other !== player && other.name.toLowerCase() === name.toLowerCase(),
 			)
-		)
+		) {
 			return false;
+		}
 		if (!this.players.includes(player)) this.players.push(player);
 		player.name = name;
 	}
@@ -96,8 +99,9 @@ export class Model {
 	}
 
 	createTournament(id, format, ids, rules) {
-		if (!this.isFull && (this.created >= 3 || format !== 'round_robin' || ids.length > 2))
+		if (!this.isFull && (this.created >= 3 || format !== 'round_robin' || ids.length > 2)) {
 			return false;
+		}
 		if (ids.length < 2 || !this.areActive(ids)) return false;
 		const seeds = [...ids].sort((a, b) => this.record(b).rating - this.record(a).rating || a - b);
 		this.tournaments.push({
@@ -125,8 +129,9 @@ export class Model {
 			skip: at > 0 && at < line.length - 1,
 		};
 		const playing = this.live.find((match) => match.cup === cup && [match.A, match.B].includes(id));
-		if (cup.format !== 'king_of_hill' || cup.isFinished || !allowed[type] || playing?.points)
+		if (cup.format !== 'king_of_hill' || cup.isFinished || !allowed[type] || playing?.points) {
 			return false;
+		}
 		this.remove(playing);
 		const others = line.filter((other) => other !== id);
 		cup.hill = {
@@ -200,8 +205,9 @@ export class Model {
 		if (match.kind === 'scored') match.points = match.points.slice(0, -1);
 		if (!isFinished) return;
 		this.remove(match);
-		if (match.kind !== 'entered' && match.points)
+		if (match.kind !== 'entered' && match.points) {
 			this.live.push(Object.assign(match, { kind: 'scored' }));
+		}
 	}
 
 	deleteMatch(match) {

@@ -39,8 +39,9 @@ describe('damaged data', () => {
 	test('any value missing, cut off or of another shape is refused, and nothing is written', async () => {
 		for (const [key, text] of items) {
 			if (key === 'edgeball:in-use') continue;
-			for (const damaged of [null, '', text.slice(0, -5), 'null', '{}', '[]'])
+			for (const damaged of [null, '', text.slice(0, -5), 'null', '{}', '[]']) {
 				await expectRefusal(key, damaged);
+			}
 		}
 	});
 

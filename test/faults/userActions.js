@@ -61,11 +61,12 @@ export function userActions({ model, store, pick, random }) {
 
 	function walkover() {
 		const [match, winner] = [open(), pick(SIDES)];
-		if (match)
+		if (match) {
 			both(Boolean(match.cup) && model.finish(match, winner, 'walkover'), app.giveWalkover, {
 				matchId: match.id,
 				winner,
 			});
+		}
 	}
 
 	function undo(match) {

@@ -40,8 +40,9 @@ export function playFixtures(club, limit, random) {
 		.fixtures()
 		.filter(({ isPending }) => isPending)
 		.slice(0, limit);
-	for (const { id, tournamentId } of pending)
+	for (const { id, tournamentId } of pending) {
 		playByChance(club, { tournamentId, fixtureId: id }, random);
+	}
 	if (pending.length > 0) playFixtures(club, limit - pending.length, random);
 }
 

@@ -31,8 +31,16 @@ test('a casual result is previewed, entered without a list of points, and taken 
 test('match details list the points, and can reopen the match', async () => {
 	await launch({ league: clubToday().league });
 	await press(/^Mira beat Jonas/);
-	for (const text of ['Mira wins 2–0', 'Set 1 · 11–2', '2–1', 'Serve: Jonas', 'Longest run', '10'])
+	for (const text of [
+		'Mira wins 2–0',
+		'Set 1 · 11–2',
+		'2–1',
+		'Serve: Jonas',
+		'Longest run',
+		'10',
+	]) {
 		sees(text);
+	}
 	await menu('Undo last point');
 	expect(score()).toBe('10–3');
 	await press('Back');
@@ -49,8 +57,9 @@ test("match details give every score from the winner's side", async () => {
 		'Set 1 · 11–0',
 		'2–0',
 		'Wen leads above the line, Mira below it.',
-	])
+	]) {
 		sees(text);
+	}
 	expect(screen.getAllByText(/^Serve:/)[0]).toHaveTextContent('Serve: Mira');
 });
 

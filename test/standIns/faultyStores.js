@@ -34,8 +34,9 @@ export function withAndroidLimits(store, capInMb = 6) {
 		...withFaults(store, isOverCap),
 		async getItem(key) {
 			const text = await store.getItem(key);
-			if (text && byteLength(text) > 2 * MB)
+			if (text && byteLength(text) > 2 * MB) {
 				throw new Error('Row too big to fit into CursorWindow');
+			}
 			return text;
 		},
 	};

@@ -48,8 +48,9 @@ test('from a gap of 720 a win is worth 0, never -0', () => {
 	expect([ratingGain(1719, 1000), ratingGain(1720, 1000), ratingGain(1000, 1720)]).toEqual([
 		1, 0, 32,
 	]);
-	for (const winner of 'AB')
+	for (const winner of 'AB') {
 		expect(ratingDeltas(winner, 0)).toEqual({ ratingDeltaA: 0, ratingDeltaB: 0 });
+	}
 });
 
 test('a tap after match point changes nothing', () => {

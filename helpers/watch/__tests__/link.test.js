@@ -34,8 +34,9 @@ test('a repeated command counts once, and one that was overtaken still counts', 
 		[2, 'B'],
 		[1, 'A'],
 		[1, 'A'],
-	])
+	]) {
 		loopback.watch.send({ type: 'point', matchId, side, seq });
+	}
 	expect(points()).toBe('BA');
 });
 
