@@ -13,7 +13,13 @@ export default function SaveBanner({ floating }) {
 
 	return (
 		<View style={floating && styles.floating}>
-			<Banner visible elevation={0} style={styles.banner} contentStyle={styles.content}>
+			<Banner
+				visible
+				elevation={0}
+				pointerEvents="none"
+				style={styles.banner}
+				contentStyle={styles.content}
+			>
 				<Text variant="strong" tone="onBall" maxFontSizeMultiplier={1.3}>
 					{"Couldn't save — free up space"}
 				</Text>

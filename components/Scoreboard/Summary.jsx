@@ -48,11 +48,7 @@ export default function Summary({ match }) {
 		<SafeAreaView style={[StyleSheet.absoluteFill, styles.backdrop]} onLayout={onLayout}>
 			<SaveBanner />
 			<ScrollView contentContainerStyle={styles.centre}>
-				<View
-					role="dialog"
-					aria-label="Match summary"
-					style={[layout.card, styles.card, !takesTaps && styles.deaf]}
-				>
+				<View role="dialog" aria-label="Match summary" style={[layout.card, styles.card]}>
 					<View style={styles.result}>
 						{height > ROOM_FOR_TROPHY && <Icon name="trophy" size={44} color={colors.ball} />}
 						<Text role="heading" variant="display" centered>
@@ -63,7 +59,7 @@ export default function Summary({ match }) {
 						</Text>
 					</View>
 					<View style={layout.row}>{seenFrom(match.winner, SIDES).map(ratingOf)}</View>
-					<SummaryButtons match={match} />
+					<SummaryButtons match={match} disabled={!takesTaps} />
 				</View>
 			</ScrollView>
 		</SafeAreaView>
@@ -79,6 +75,5 @@ const styles = StyleSheet.create({
 		paddingVertical: space.gap,
 	},
 	card: { width: '90%', maxWidth: 440, gap: 14, padding: 20, borderRadius: radius.dialog },
-	deaf: { pointerEvents: 'none' },
 	result: { alignItems: 'center', gap: 8 },
 });

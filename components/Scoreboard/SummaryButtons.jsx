@@ -8,7 +8,7 @@ import Button from '../Common/Button.jsx';
 import ButtonRow from '../Common/ButtonRow.jsx';
 import UndoButton from './UndoButton.jsx';
 
-export default function SummaryButtons({ match }) {
+export default function SummaryButtons({ match, disabled }) {
 	const navigation = useNavigation();
 	const apply = useApply();
 	const { playerAId, playerBId, rules, firstServer, tournamentId } = match;
@@ -31,17 +31,22 @@ export default function SummaryButtons({ match }) {
 				<Button
 					kind="primary"
 					label="Back to tournament"
+					disabled={disabled}
 					onPress={() => leaveFor('Tournament', tournamentId)}
 				/>
 			) : (
 				<ButtonRow>
-					<Button label="Done" onPress={() => navigation.goBack()} />
-					<Button kind="primary" label="Rematch" onPress={rematch} />
+					<Button label="Done" disabled={disabled} onPress={() => navigation.goBack()} />
+					<Button kind="primary" label="Rematch" disabled={disabled} onPress={rematch} />
 				</ButtonRow>
 			)}
 			<ButtonRow>
-				<Button label="Match details" onPress={() => leaveFor('MatchDetail', match.id)} />
-				<UndoButton matchId={match.id} />
+				<Button
+					label="Match details"
+					disabled={disabled}
+					onPress={() => leaveFor('MatchDetail', match.id)}
+				/>
+				<UndoButton matchId={match.id} disabled={disabled} />
 			</ButtonRow>
 		</View>
 	);

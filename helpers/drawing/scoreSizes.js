@@ -21,13 +21,13 @@ function widthOf(text) {
 	);
 }
 
-/** The largest type in which both names show whole. A word is broken only to stay above half size. */
+/** The largest type in which both names show whole. A word is broken only to stay readable. */
 function nameSizeFor(names, width, lines, fullSize) {
 	const widest = (texts) => Math.max(...texts.map(widthOf));
 	const unbroken = width / widest(names.flatMap((name) => name.split(/[ -]/)));
 	// Wrapping leaves part of each line but the last empty.
 	const whole = (width * (1 + 0.7 * (lines - 1))) / widest(names);
-	return Math.floor(Math.min(fullSize, whole, Math.max(unbroken, fullSize / 2)));
+	return Math.floor(Math.min(fullSize, whole, Math.max(unbroken, fullSize / 2, 13)));
 }
 
 /** The scoreboard's type sizes that follow from the whole screen's. */

@@ -10,6 +10,13 @@ function leagueAt(scores, names = ['Mira', 'Jonas']) {
 	return club.league;
 }
 
+async function launchWithTimeStopped(app, league) {
+	await app.page.clock.install();
+	await app.launch({ league });
+	await expect(app.points('A')).toBeVisible();
+	await app.page.clock.pauseAt(Date.now() + 60_000);
+}
+
 async function middleOf(locator) {
 	const { x, y, width, height } = await locator.boundingBox();
 	return { x: x + width / 2, y: y + height / 2 };
@@ -68,6 +75,29 @@ test.describe('with fingers', () => {
 	});
 });
 
+test('a stray tap just after match point presses no button of the summary', async ({
+	app,
+	page,
+}) => {
+	await launchWithTimeStopped(
+		app,
+		leagueAt([
+			[11, 0],
+			[10, 0],
+		]),
+	);
+	await app.zone('Mira').dispatchEvent('click');
+	for (const name of ['Done', 'Rematch', 'Match details', 'Undo']) {
+		const { x, y } = await middleOf(app.button(name));
+		await page.mouse.click(x, y);
+	}
+	await expect(app.text('Mira wins 2–0')).toBeVisible();
+
+	await page.clock.resume();
+	await app.press('Rematch');
+	await expect(app.points('A')).toHaveText('0');
+});
+
 test('neither the save banner nor any cue moves the tap zones', async ({ app, page }) => {
 	await page.setViewportSize({ width: 1000, height: 900 });
 	await app.launch({ site: SITES.dev, league: leagueAt([[10, 10]]) });
@@ -80,8 +110,11 @@ test('neither the save banner nor any cue moves the tap zones', async ({ app, pa
 	await expect(app.text('Change ends')).toBeVisible();
 	expect(await app.zone('Mira').boundingBox()).toEqual(before);
 
+	// The banner lies over the zones, and a tap on it must still score.
 	await app.choose('Saves: work');
-	await app.score('Jonas');
+	const banner = await middleOf(app.text("Couldn't save — free up space"));
+	await page.mouse.click(banner.x + 40, banner.y);
+	await expect(app.points('B')).toHaveText('1');
 	await expect(app.text("Couldn't save — free up space")).toBeHidden();
 	await app.press('Restart app');
 	await expect(app.text('12–10')).toBeVisible();
@@ -153,10 +186,7 @@ for (const [reducedMotion, moves] of [
 		page,
 	}) => {
 		await page.emulateMedia({ reducedMotion });
-		await page.clock.install();
-		await app.launch({ league: leagueAt([]) });
-		await expect(app.points('A')).toHaveText('0');
-		await page.clock.pauseAt(Date.now() + 60_000);
+		await launchWithTimeStopped(app, leagueAt([]));
 		const heightOf = async () => (await app.points('A').boundingBox()).height;
 		const atRest = await heightOf();
 
