@@ -11,7 +11,11 @@ function whileInView(store, navigation) {
 			return seen;
 		},
 		subscribe(listener) {
-			const subscriptions = [store.subscribe(listener), navigation.addListener('focus', listener)];
+			const subscriptions = [
+				// Told of a change, React would run the selector, and some of those search the history.
+				store.subscribe(() => navigation.isFocused() && listener()),
+				navigation.addListener('focus', listener),
+			];
 			return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 		},
 	};

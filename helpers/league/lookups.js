@@ -10,7 +10,7 @@ export const namesIn = (league) => nameLookup(league.players);
 export const findPlayer = (league, playerId) => league.players.find(({ id }) => id === playerId);
 
 export const findTournament = (league, tournamentId) =>
-	league.tournaments.findLast(({ id }) => id === tournamentId);
+	indexById(league.tournaments).get(tournamentId);
 
 export const findLiveMatch = (league, matchId) => league.live.find(({ id }) => id === matchId);
 
