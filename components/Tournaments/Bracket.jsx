@@ -65,7 +65,6 @@ export default function Bracket({ tournament }) {
 				</View>
 				<ScrollView
 					ref={down}
-					testID="bracket"
 					nestedScrollEnabled
 					scrollEventThrottle={16}
 					onScroll={({ nativeEvent }) =>

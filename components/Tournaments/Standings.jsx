@@ -1,7 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { namesIn } from '../../helpers/league/index.js';
 import { formatSigned } from '../../helpers/text/index.js';
-import { explainTies, standingsOf } from '../../helpers/tournaments/index.js';
+import {
+	explainTies,
+	pointDifference,
+	setDifference,
+	standingsOf,
+} from '../../helpers/tournaments/index.js';
 import useGoTo from '../../hooks/useGoTo.js';
 import useLeague from '../../hooks/useLeague.js';
 import Caption from '../Common/Caption.jsx';
@@ -14,12 +19,12 @@ const columnsWith = (nameOf) => [
 	{ title: 'P', name: 'Played', width: 27, text: ({ played }) => played },
 	{ title: 'W', name: 'Won', width: 27, text: ({ won }) => won },
 	{ title: 'L', name: 'Lost', width: 27, text: ({ lost }) => lost },
-	{ title: 'Sets', width: 36, text: (row) => formatSigned(row.setsWon - row.setsLost) },
+	{ title: 'Sets', width: 36, text: (row) => formatSigned(setDifference(row)) },
 	{
 		title: '+/−',
 		name: 'Point difference',
 		width: 42,
-		text: (row) => formatSigned(row.ralliesWon - row.ralliesLost),
+		text: (row) => formatSigned(pointDifference(row)),
 	},
 	{
 		title: 'Pts',

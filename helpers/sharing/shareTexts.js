@@ -13,6 +13,7 @@ import {
 	explainTies,
 	fixturesOf,
 	roundNameOf,
+	setDifference,
 	standingsOf,
 } from '../tournaments/index.js';
 
@@ -26,8 +27,8 @@ const paragraphs = (...blocks) =>
 
 function tableBlocks(tournament, nameOf) {
 	const standings = standingsOf(tournament);
-	const line = ({ place, playerId, points, won, lost, setsWon, setsLost }) =>
-		`${place}. ${nameOf(playerId)}: ${formatCount(points, 'point')} (won ${won}, lost ${lost}, sets ${formatSigned(setsWon - setsLost)})`;
+	const line = (row) =>
+		`${row.place}. ${nameOf(row.playerId)}: ${formatCount(row.points, 'point')} (won ${row.won}, lost ${row.lost}, sets ${formatSigned(setDifference(row))})`;
 	return [standings.map(line), explainTies(standings, nameOf)];
 }
 

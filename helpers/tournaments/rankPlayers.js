@@ -2,6 +2,10 @@ import { groupBy } from '../common/index.js';
 
 const POINTS_FOR_A_WIN = 2;
 
+export const setDifference = (row) => row.setsWon - row.setsLost;
+
+export const pointDifference = (row) => row.ralliesWon - row.ralliesLost;
+
 // 0 to 0 is as level as any other draw.
 const ratio = (won, lost) => (won === lost ? 1 : won / lost);
 
@@ -12,8 +16,8 @@ export const TIE_BREAKS = {
 		pointsForALoss: 0,
 		steps: [
 			{ name: 'wins', mutual: true, measure: (row) => row.won },
-			{ name: 'set difference', measure: (row) => row.setsWon - row.setsLost },
-			{ name: 'point difference', measure: (row) => row.ralliesWon - row.ralliesLost },
+			{ name: 'set difference', measure: setDifference },
+			{ name: 'point difference', measure: pointDifference },
 		],
 	},
 	ittf: {
